@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import config from '../../assets/keyboard/config.json';
 import { LAYOUTS, keysOf } from './support/layouts';
 import { PORTRAIT, setUpPhone } from './support/phone';

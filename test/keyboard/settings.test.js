@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import keyboard from '../../api/keyboard';
 import config from '../../assets/keyboard/config.json';
 import { hex } from '../support/texts';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import config from '../../assets/keyboard/config.json';
 import { hex } from '../support/texts';
 import { PORTRAIT, centreOf, setUpPhone } from './support/phone';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { GENESIS, YIDDISH, hex } from '../support/texts';
 import { LAYOUTS, keysOf, layoutWithId } from './support/layouts';
 import { setUpPhone } from './support/phone';
