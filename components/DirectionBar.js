@@ -1,0 +1,7 @@
+import ChoiceBar from './ChoiceBar';
+
+const CHOICES = { auto: 'Auto', rtl: 'RTL', ltr: 'LTR' };
+
+const DirectionBar = (props) => <ChoiceBar choices={CHOICES} {...props} />;
+
+export default DirectionBar;
