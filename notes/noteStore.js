@@ -71,10 +71,8 @@ export const createNoteStore = ({ files, records, newId }, settings) => {
     }
   };
 
-  const write = async (note, title, bytes) => {
-    if (!note.folder) await note.claim(await nameFor(note, title));
-    await note.save(bytes);
-  };
+  const write = async (note, title, bytes) =>
+    note.folder ? note.save(bytes) : note.saveNew(await nameFor(note, title), bytes);
 
   const saveText = async (note) => {
     const { id } = note.record;

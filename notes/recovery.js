@@ -10,10 +10,20 @@ const emptySaving = async (files) => {
 /** Maps each note's file name to the folder with its newest text. */
 const locateFiles = async (files) => {
   const located = new Map();
-  for (const folder of [NOTES, READY]) {
-    for (const name of await files.list(folder)) located.set(name, folder);
+  for (const name of await files.list(NOTES)) located.set(name, NOTES);
+  for (const name of await files.list(READY)) {
+    // No save is empty, but a power cut can leave one so.
+    const path = pathIn(READY, name);
+    if ((await files.stat(path)).size === 0) await files.remove(path);
+    else located.set(name, READY);
   }
   return located;
+};
+
+const settle = async (note) => {
+  // The crash may have come after the previous version was deleted to make way for the next.
+  note.keepsOldFile = note.folder === READY && !(await note.hasPrevious());
+  await note.settle();
 };
 
 // Where two records name one file, a finished one beats a half-renamed one, then the newer wins.
@@ -82,12 +92,13 @@ export const recoverNotes = async (storage) => {
   const strays = [...unclaimed.keys()];
   const times = await Promise.all(strays.map(modifiedAt));
   // Records that could not be read may be there next time, so none are written over them now.
-  strays.forEach((name, index) =>
-    unsettled.push(claim(noteRecords.fresh(times[index]), name, !records)),
-  );
+  strays.forEach((fileName, index) => {
+    const record = { ...noteRecords.fresh(times[index]), fileName };
+    unsettled.push(claim(record, fileName, !records));
+  });
 
   for (const note of unsettled) {
-    await note.settle().catch(ignore);
+    await settle(note).catch(ignore);
     await note.storeRecord().catch(ignore);
   }
   return notes;

@@ -68,12 +68,20 @@ export class StoredNote {
     return Boolean(this.folder && (await this.#files.stat(pathIn(PREVIOUS, this.name))));
   }
 
-  /** Names a note that has no file yet. The record goes first, so the file is never without it. */
-  async claim(fileName) {
+  /** The record goes first, so that the file is never without it. A failure frees the name again. */
+  async saveNew(fileName, bytes) {
     await this.#files.remove(pathIn(PREVIOUS, fileName));
     this.name = fileName;
     this.update({ fileName });
     await this.storeRecord().catch(ignore);
+    try {
+      await this.save(bytes);
+    } finally {
+      if (!this.folder) {
+        this.name = undefined;
+        await this.#records.remove(this.record);
+      }
+    }
   }
 
   async save(bytes) {
