@@ -14,6 +14,7 @@ module.exports = {
       displayName: 'android',
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/test/pages/*.test.js'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/pages/nativeViews.js'],
       modulePathIgnorePatterns: ignored,
     },
   ],

@@ -12,7 +12,14 @@ const HeaderBar = ({ title, status, hasBack = true, children }) => (
       <View style={styles.middle}>
         {title && (
           <View style={styles.title}>
-            <UiText inBar role="heading" variant="label" numberOfLines={1} style={styles.titleText}>
+            <UiText
+              inBar
+              role="heading"
+              aria-level={1}
+              variant="label"
+              numberOfLines={1}
+              style={styles.titleText}
+            >
               {title}
             </UiText>
           </View>

@@ -33,17 +33,19 @@ const PaperCard = ({ note }) => {
 
   return (
     <View style={styles.paper}>
-      <TitleField
-        size={26}
-        value={useField(note, 'title')}
-        direction={useField(note, 'direction')}
-        enterKeyHint="next"
-        onChangeText={note.setTitle}
-        onFocus={handleTitleFocus}
-        onBlur={store.finishEdits}
-        onSubmitEditing={() => note.send({ type: 'focus' })}
-        style={styles.title}
-      />
+      <View role="heading" aria-level={1}>
+        <TitleField
+          size={26}
+          value={useField(note, 'title')}
+          direction={useField(note, 'direction')}
+          enterKeyHint="next"
+          onChangeText={note.setTitle}
+          onFocus={handleTitleFocus}
+          onBlur={store.finishEdits}
+          onSubmitEditing={() => note.send({ type: 'focus' })}
+          style={styles.title}
+        />
+      </View>
       <View style={styles.rule} />
       <GestureDetector gesture={pinch} touchAction="pan-y" userSelect="auto" enableContextMenu>
         <View collapsable={false} style={styles.body}>

@@ -6,7 +6,13 @@ import UiText from './UiText';
 const StateMessage = ({ picture, title, text, style, children }) => (
   <ScrollView contentContainerStyle={[styles.content, style]} keyboardShouldPersistTaps="handled">
     {picture}
-    <UiText role="heading" aria-live="polite" variant="heading" style={styles.centred}>
+    <UiText
+      role="heading"
+      aria-level={2}
+      aria-live="polite"
+      variant="heading"
+      style={styles.centred}
+    >
       {title}
     </UiText>
     <UiText style={styles.centred}>{text}</UiText>

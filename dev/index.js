@@ -13,6 +13,11 @@ const files = createBrowserFiles();
 const newId = () => crypto.randomUUID();
 const services = { files, records, pickers, sharing, printing, keyboard, links, newId };
 
+// On a phone, a tap on a button leaves the focus and the keyboard where they are.
+document.addEventListener('mousedown', (event) => {
+  if (event.target.closest('button, [role=slider]')) event.preventDefault();
+});
+
 const DevApp = () => (
   <>
     <DevBar files={files} />

@@ -32,7 +32,7 @@ const FrameModal = ({ title, icon, tone, actions = [], onCancel, children }) => 
         <Animated.View style={[styles.dialog, entrance]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {icon && <IconBadge icon={icon} tone={tone} />}
-            <UiText role="heading" variant="heading" style={styles.title}>
+            <UiText role="heading" aria-level={2} variant="heading" style={styles.title}>
               {title}
             </UiText>
             {children}

@@ -5,6 +5,7 @@ import { findCommands, findStatus, finding, setQuery } from './finding';
 import { input } from './input';
 import { look } from './look';
 import { noticeField } from './notices';
+import { mouseSelection } from './pointer';
 import { isPointing, pointing, pointingCommands, pointingStatus, setPointing } from './pointing';
 import { createRecording } from './recording';
 import { rewriteCommands } from './rewriting';
@@ -64,6 +65,7 @@ export const createEditor = (parent, { load, text, caret, display }, post) => {
       directions(display.direction),
       recording.extension,
       input(recording),
+      mouseSelection,
       pointing,
       finding,
       noticeField,

@@ -69,6 +69,7 @@ export const input = ({ undo, redo }) => {
   return [
     EditorView.contentAttributes.of({
       'aria-label': 'Note text',
+      tabindex: '0',
       // With autocorrect off, CodeMirror on Android turns some typed full stops into spaces.
       autocorrect: 'on',
       autocapitalize: 'sentences',

@@ -2,6 +2,7 @@ import { StateEffect, StateField } from '@codemirror/state';
 import { Decoration, EditorView } from '@codemirror/view';
 import { letterAtCaret, letterBefore, letterFrom, readLetter } from '../hebrew/letters';
 import { addMark, hasVowel, removeMarkAt, toggleMark } from '../hebrew/pointing';
+import { positionAt } from './pointer';
 
 // The letter being pointed is the one at the caret, so undo returns to it with no state of its own.
 
@@ -36,9 +37,7 @@ const pointingField = StateField.define({
   provide: (field) => [
     // Text that is not editable never raises the keyboard.
     EditorView.editable.from(field, ({ isOn }) => !isOn),
-    EditorView.contentAttributes.from(field, ({ isOn }) =>
-      isOn ? { class: 'pointing', tabindex: '0' } : {},
-    ),
+    EditorView.contentAttributes.from(field, ({ isOn }) => (isOn ? { class: 'pointing' } : {})),
     EditorView.decorations.from(field, ({ letter }) =>
       Decoration.set(letter ? HIGHLIGHT.range(letter.from, letter.to) : []),
     ),
@@ -65,8 +64,7 @@ const distanceTo = (view, letter, { clientX, clientY }) => {
 const handleTap = (event, view) => {
   const { state } = view;
   if (!state.field(pointingField).isOn) return false;
-  const caret = document.caretRangeFromPoint(event.clientX, event.clientY);
-  const at = view.posAtDOM(caret.startContainer, caret.startOffset);
+  const at = positionAt(view, event);
   const [nearest] = [letterBefore(textOf(state), at), letterFrom(textOf(state), at)]
     .map((from) => letterAt(state, from))
     .filter(Boolean)
