@@ -35,8 +35,8 @@ const PreviewCard = ({ readNote, layout }) => {
           onPages={setPages}
         />
       </View>
-      <UiText inBar variant="tag" style={styles.caption}>
-        {pages ? captionFor(pages) : 'Laying out the pages…'}
+      <UiText inBar variant="tag" aria-live="polite" style={styles.caption}>
+        {pages ? captionFor(pages) : 'Laying out…'}
       </UiText>
     </>
   );

@@ -1,11 +1,11 @@
-import { CLUSTER_REACH, INVISIBLE, clustersOf, clusterStart, cutToFit } from '../hebrew/clusters';
+import { INVISIBLE, clusterStart, cutToFit } from '../hebrew/clusters';
 import { paragraphDirection, paragraphsOf } from '../hebrew/direction';
 import { causeOf } from './failures';
 import { stemOf } from './fileNames';
 import { UNTITLED } from './wording';
 
 const PREVIEW_LETTERS = 80;
-const LETTERS_BEFORE_MATCH = 20;
+const LEAD_LENGTH = 40;
 
 /** A row is made from no more than this much of a note: bytes of its file, or characters. */
 export const OPENING_LENGTH = 8192;
@@ -46,14 +46,13 @@ export const readSummary = (store, { id, fileName = '', direction }) =>
 /** A match in the body, with a little of its paragraph on either side. */
 export const passageAround = (body, { from, to }, setting) => {
   const lineStart = body.lastIndexOf('\n', from) + 1;
-  const near = Math.max(lineStart, from - LETTERS_BEFORE_MATCH * CLUSTER_REACH);
-  const lead = clustersOf(body.slice(clusterStart(body, near), from));
+  const near = Math.max(lineStart, clusterStart(body, Math.max(0, from - LEAD_LENGTH)));
+  const lead = body.slice(near, from);
   const [rest] = body.slice(to, to + OPENING_LENGTH).split('\n', 1);
   return {
-    before:
-      (lead.length > LETTERS_BEFORE_MATCH ? '…' : '') + lead.slice(-LETTERS_BEFORE_MATCH).join(''),
+    before: near > lineStart ? `…${lead.replace(/^\S*\s/, '')}` : lead,
     match: body.slice(from, to),
-    after: shorten(rest, PREVIEW_LETTERS - 2 * LETTERS_BEFORE_MATCH),
+    after: shorten(rest, PREVIEW_LETTERS / 2),
     direction: paragraphDirection(body.slice(lineStart, to) + rest, setting),
   };
 };
