@@ -32,18 +32,18 @@ const unitsOf = (query) => {
 const requiring = (marks) =>
   marks.map((mark) => `(?=${SKIPPED}*${anyOf(equivalentsOf(mark))})`).join('');
 
-/** Patterns for the single characters that stand for `letters`, bearing at least `marks`. */
+// A choice is `chars`, one of which stands in the note, and the `marks` that must follow it.
+
+/** The single characters that stand for `letters`, bearing at least `marks`. */
 const compositesFor = (letters, marks) =>
   COMPOSITES.flatMap((form) => {
-    const missing = marks.filter(
-      (mark) => !equivalentsOf(mark).some((m) => form.marks.includes(m)),
-    );
-    const fits = letters ? form.letters === letters : missing.length < marks.length;
-    return fits ? [form.char + requiring(missing)] : [];
+    const isInside = (mark) => equivalentsOf(mark).some((same) => form.marks.includes(same));
+    const fits = letters ? form.letters === letters : marks.some(isInside);
+    return fits ? [{ chars: [form.char], marks: marks.filter((mark) => !isInside(mark)) }] : [];
   });
 
 const singlesFor = ({ letter, marks }) => [
-  (letter ? anyOf(equivalentsOf(letter)) : ANY_LETTER) + requiring(marks),
+  { chars: letter && equivalentsOf(letter), marks },
   ...compositesFor(letter, marks),
 ];
 
@@ -53,12 +53,24 @@ const ligaturesFor = (first, second) =>
     ? compositesFor(first.letter + second.letter, second.marks)
     : [];
 
+/** Choices that need the same marks share one class, which scans much faster than alternatives. */
+const oneOf = (choices) => {
+  const byMarks = new Map();
+  for (const { chars, marks } of choices) {
+    const after = requiring(marks);
+    byMarks.set(after, byMarks.get(after)?.concat(chars) ?? chars);
+  }
+  return Array.from(byMarks, ([after, chars]) => (chars ? anyOf(chars) : ANY_LETTER) + after).join(
+    '|',
+  );
+};
+
 /** Matches units `from` to `to`. Where a ligature takes one unit more, an empty group says so. */
 const patternFor = (units, from, to) => {
   if (from >= to) return from > to ? '()' : '';
   const ways = [singlesFor(units[from]), ligaturesFor(units[from], units[from + 1])].flatMap(
     (choices, extra) =>
-      choices.length ? [`(?:${choices.join('|')})${patternFor(units, from + 1 + extra, to)}`] : [],
+      choices.length ? [`(?:${oneOf(choices)})${patternFor(units, from + 1 + extra, to)}`] : [],
   );
   return `${from > 0 ? `${SKIPPED}*` : ''}(?:${ways.join('|')})`;
 };

@@ -48,7 +48,7 @@ body { margin: 0; }
 export const PREVIEW_PAGES = 3;
 
 // More than those pages hold at the smallest size, in the most heavily pointed text.
-const PREVIEW_LENGTH = 40000;
+const PREVIEW_LENGTH = 30000;
 
 /** The note cut to a little more than its preview shows at `size`. */
 export const previewPart = ({ title, body, direction }, size = SIZE.min) => {

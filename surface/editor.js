@@ -9,6 +9,7 @@ import { mouseSelection } from './pointer';
 import { isPointing, pointing, pointingCommands, pointingStatus, setPointing } from './pointing';
 import { createRecording } from './recording';
 import { rewriteCommands } from './rewriting';
+import { shaping } from './shaping';
 import { setSize, sizing } from './sizing';
 
 const SETTERS = {
@@ -61,6 +62,7 @@ export const createEditor = (parent, { load, text, caret, display }, post) => {
     scrollTo: EditorView.scrollIntoView(caret, { y: 'center' }),
     extensions: [
       look,
+      shaping,
       sizing(display.size),
       directions(display.direction),
       recording.extension,
