@@ -84,7 +84,7 @@ const NoteEditor = ({ note, isNew }) => {
         />
       )}
       {dialog === 'share' && <ShareModal id={note.id} onClose={handleClose} />}
-      {dialog === 'recover' && <RecoverModal note={note} onClose={handleClose} />}
+      {dialog === 'recover' && isStarted && <RecoverModal note={note} onClose={handleClose} />}
     </View>
   );
 };

@@ -7,6 +7,12 @@ const useLeaving = (note) => {
   const navigation = useNavigation();
   const { store } = useApp();
 
+  // A covered web view would keep the keyboard up, and go on taking its keys.
+  useEffect(
+    () => navigation.addListener('blur', () => note.send({ type: 'blur' })),
+    [navigation, note],
+  );
+
   useEffect(() => {
     let stage = 'open';
     return navigation.addListener('beforeRemove', async (event) => {
@@ -14,6 +20,7 @@ const useLeaving = (note) => {
       event.preventDefault();
       if (stage === 'settling') return;
       stage = 'settling';
+      note.send({ type: 'blur' });
       await note.settle();
       stage = 'settled';
       store.finishEdits();

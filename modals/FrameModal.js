@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ActionButton from '../components/ActionButton';
@@ -8,8 +9,8 @@ import useEntrance from '../hooks/useEntrance';
 import { colors, radii, space } from '../theme';
 
 /**
- * The frame of every dialog, shown while it is mounted. `actions` are props for its buttons.
- * A tap outside it and the system's Back both call `onCancel`.
+ * The frame of every dialog, shown while it is mounted and its page is in front. `actions` are
+ * props for its buttons. A tap outside it and the system's Back both call `onCancel`.
  */
 const FrameModal = ({ title, icon, tone, actions = [], onCancel, children }) => {
   const insets = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
@@ -17,6 +18,7 @@ const FrameModal = ({ title, icon, tone, actions = [], onCancel, children }) => 
 
   return (
     <Modal
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

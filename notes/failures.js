@@ -5,7 +5,7 @@ const NO_SPACE = /ENOSPC|No space left|enough space|out of space/i;
 
 /** A failure in words for the user. Expo's own errors end with their root cause. */
 export const causeOf = (error) => {
-  const message = String(error?.message ?? error);
+  const message = String(error?.message || error);
   return NO_SPACE.test(message) ? STORAGE_FULL : message.split('Caused by: ').pop();
 };
 

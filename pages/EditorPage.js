@@ -14,7 +14,7 @@ const EditorPage = ({ navigation, route }) => {
     useCallback(() => openNote(store, id, found), [found, id, store]),
   );
 
-  if (note) return <NoteEditor note={note} isNew={isNew} />;
+  if (note) return <NoteEditor key={note.id} note={note} isNew={isNew} />;
 
   return (
     <>

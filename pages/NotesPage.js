@@ -34,8 +34,13 @@ const NotesPage = ({ navigation }) => {
   const rows = useMemo(() => records.map((record) => ({ record })), [records]);
 
   const goTo = (page) => () => navigation.navigate(page);
-  const handleOpen = useCallback((params) => navigation.navigate('Editor', params), [navigation]);
-  const handleNew = () => handleOpen({ id: store.create(), isNew: true });
+
+  // The second tap of a double tap can land before the editor covers the list.
+  const handleOpen = useCallback(
+    (params) => navigation.isFocused() && navigation.navigate('Editor', params),
+    [navigation],
+  );
+  const handleNew = () => navigation.isFocused() && handleOpen({ id: store.create(), isNew: true });
 
   const renderNotes = () => {
     const handlers = { onOpen: handleOpen, onActions: setPressedRow };

@@ -91,6 +91,7 @@ export const createEditor = (parent, { load, text, caret, display }, post) => {
   const requests = {
     display: (command) => show(command.display),
     focus: () => view.focus(),
+    blur: () => view.contentDOM.blur(),
     confirm: ({ token }) => sender.confirm(token),
     sendText: () => sender.sendText(),
   };

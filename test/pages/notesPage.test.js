@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp, tap } from './renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderApp, tap, wait } from './renderApp';
 
 test('rows are in the bundled font, aligned and marked for their direction', async () => {
   await renderApp({ 'notes/a.txt': 'שלום\n\nhello' });
@@ -32,4 +32,15 @@ test('a cancelled export claims nothing', async () => {
   await renderApp({ 'notes/a.txt': 'a' });
   await tap('Menu', 'Export all');
   expect(screen.queryByText(/export/i)).toBeNull();
+});
+
+test('a double tap on New makes one note', async () => {
+  const { texts } = await renderApp();
+  const button = await screen.findByLabelText('New');
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await wait();
+  expect(texts()).toEqual({ 'notes/Untitled.txt': '\n\n' });
 });

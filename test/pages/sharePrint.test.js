@@ -27,8 +27,9 @@ test('a failed share says why', async () => {
 });
 
 test('Print hands over the document on the chosen paper and margins', async () => {
-  const { printing } = await renderEditor('אב');
+  const { printing, surface } = await renderEditor('אב');
   await tap('Print', 'Letter', 'Wide', 'Print');
+  expect(surface.native.injectJavaScript).toHaveBeenCalledWith(expect.stringContaining('"blur"'));
   expect(printing.received).toEqual([
     {
       width: 612,
