@@ -51,6 +51,14 @@ test('a long press adds a second vowel, and chips remove marks and controls', as
   expect(await app.savedBody()).toBe(hex('05DC 05B8 034F 05B4 0A 61 20 05D0 05BD 034F 05B7'));
 });
 
+test('a reader who has only scrolled starts pointing where they are', async ({ app, page }) => {
+  await app.start({ 'Note.txt': `Note\n\nא${'\nב'.repeat(500)}` });
+  await app.open('Note');
+  await page.locator('.cm-scroller').evaluate((scroller) => scroller.scrollTo(0, 5000));
+  await app.tap('Point');
+  await expect(page.locator('.current')).toHaveText('ב');
+});
+
 test('Auto stays off once it is turned off', async ({ app, page }) => {
   await app.startWith('אב');
   await app.tap('Point', 'Auto');
