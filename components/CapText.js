@@ -11,6 +11,9 @@ const CapText = ({ children, size, color }) => (
   <NoteText
     aria-hidden
     allowFontScaling={false}
+    // In text that may wrap, Chromium stops shaping at the ZWNJ and the mark misses its circle.
+    numberOfLines={1}
+    ellipsizeMode="clip"
     direction={HEBREW.test(children) ? 'rtl' : 'ltr'}
     size={WORD.test(children) ? size * WORD_SCALE : size}
     style={[styles.cap, color && { color }]}
