@@ -18,7 +18,7 @@ export const CLUSTER_REACH = 64;
 
 export const clustersOf = (text) => text.match(CLUSTER) ?? [];
 
-export const isEmoji = (cluster) => STARTS_WITH_EMOJI.test(cluster);
+const isEmoji = (cluster) => STARTS_WITH_EMOJI.test(cluster);
 
 /** The most whole clusters that fit in `room`, where each takes `measure(cluster)`. */
 export const cutToFit = (text, room, measure = () => 1) => {

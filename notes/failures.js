@@ -1,4 +1,4 @@
-export const STORAGE_FULL = 'storage full';
+const STORAGE_FULL = 'storage full';
 
 // A full disk has no error code of its own. These are Android's and iOS's words for it.
 const NO_SPACE = /ENOSPC|No space left|enough space|out of space/i;

@@ -10,7 +10,7 @@ import { OPENING_LENGTH } from './summaries';
 
 // Counted from the first unsaved edit, so steady typing cannot put the save off. It leaves the
 // write time to finish inside the 800 ms that a force-stop may cost.
-export const AUTOSAVE_MS = 700;
+const AUTOSAVE_MS = 700;
 
 /** All notes, by id. Edits are taken at once; whatever touches storage waits in one queue. */
 export const createNoteStore = ({ files, records, newId }, settings) => {

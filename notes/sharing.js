@@ -2,7 +2,7 @@ import { fileNameFor } from './fileNames';
 import { formatNumber } from './wording';
 
 // Shared text travels in an Android Intent, and the whole app has about 1 MB for those.
-export const SHARED_TEXT_LIMIT = 50000;
+const SHARED_TEXT_LIMIT = 50000;
 
 export const shareAsText = async (store, sharing, id) => {
   const { title, body } = await store.read(id);

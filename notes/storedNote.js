@@ -100,7 +100,9 @@ export class StoredNote {
   }
 
   async rename(pendingName) {
-    await this.#files.remove(pathIn(PREVIOUS, pendingName));
+    // To iOS, a name that differs only in the order of its marks is this note's own.
+    const isOwn = nameKey(pendingName) === this.nameKey;
+    if (!isOwn) await this.#files.remove(pathIn(PREVIOUS, pendingName));
     this.update({ pendingName });
     await this.#finishRename();
   }
