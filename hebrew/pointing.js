@@ -56,18 +56,16 @@ export const dropMarks = (marks, isDropped) => {
   });
 };
 
-const metegForm = (marks) => {
+const hasMetegForm = (marks, form) => {
   const index = marks.indexOf(METEG);
-  if (index < 0) return null;
-  if (marks[index - 1] === ZWJ) return MEDIAL_METEG;
-  return endsRightMeteg(marks, index + 1) ? RIGHT_METEG : METEG;
+  return form === MEDIAL_METEG ? marks[index - 1] === ZWJ : endsRightMeteg(marks, index + 1);
 };
 
 const isReadyMade = (mark) => mark === MEDIAL_METEG || mark === RIGHT_METEG;
 
 const toggleMetegForm = (marks, form) => {
   const rest = dropMarks(marks, (mark) => mark === METEG);
-  if (metegForm(marks) === form) return rest;
+  if (hasMetegForm(marks, form)) return rest;
   const vowel = rest.findIndex(isVowel);
   if (vowel < 0) return splice(rest, placeFor(rest, METEG), 0, form);
   return splice(rest, form === MEDIAL_METEG ? vowel + 1 : vowel, 0, form);
@@ -110,7 +108,7 @@ const editMarks = (pointed, edit) => {
 
 export const hasMark = (pointed, mark) => {
   const { marks } = splitLetter(pointed);
-  return isReadyMade(mark) ? metegForm(marks) === mark : marks.includes(mark);
+  return isReadyMade(mark) ? hasMetegForm(marks, mark) : marks.includes(mark);
 };
 
 export const hasVowel = (pointed) => splitLetter(pointed).marks.some(isVowel);

@@ -27,6 +27,7 @@ test.each([
   ['medial meteg', '05D0 05B2 05BD 0596', '05D0 05B2 200D 05BD 0596'],
   ['right meteg', '05D5 05BC 05B7', '05D5 05BC 05BD 034F 05B7'],
   ['right meteg', '05D5 05BD 034F 05B7', '05D5 05B7'],
+  ['right meteg', '05D5 200D 05BD 034F 05B7', '05D5 05B7'],
   ['patah', '05D5 05BD 034F', '05D5 05BD 034F 05B7'],
   ['lower dot', '05DC 05C4', '05DC 05C4 05C5'],
   ['kamatz', '05D0 202C', '05D0 05B8 202C'],
