@@ -17,7 +17,7 @@ const MarkButton = ({ definition: { name, mark, kind, cap }, isOn, isNamed, onMa
       onPress={() => onMark(mark, false)}
       onSecond={takesSecond(mark) ? () => onMark(mark, true) : undefined}
     >
-      <CapText size={isNamed ? 21 : 26} color={color}>
+      <CapText size={isNamed ? 20 : 26} color={color}>
         {cap}
       </CapText>
       {isNamed && (
