@@ -1,5 +1,6 @@
 import { EditorView } from '@codemirror/view';
 import { createEditSender } from '../notes/editSender';
+import { dispatchTransactions, endComposition } from './composition';
 import { directions, setDirection } from './directions';
 import { findCommands, findStatus, finding, setQuery } from './finding';
 import { input } from './input';
@@ -28,13 +29,6 @@ const keepCaretInView = (view) => {
   return observer;
 };
 
-/** A keyboard that is composing a word would write it again over text changed beneath it. */
-const endComposition = (view) => {
-  if (!view.compositionStarted || !view.hasFocus) return;
-  view.contentDOM.blur();
-  view.focus();
-};
-
 /** Edits one load of a note in `parent`, posting reports to the app and running its commands. */
 export const createEditor = (parent, { load, text, caret, display }, post) => {
   let shown = { ...display, isPointing: false, query: '' };
@@ -60,6 +54,7 @@ export const createEditor = (parent, { load, text, caret, display }, post) => {
     doc: text,
     selection: { anchor: caret },
     scrollTo: EditorView.scrollIntoView(caret, { y: 'center' }),
+    dispatchTransactions,
     extensions: [
       look,
       shaping,

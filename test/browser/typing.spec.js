@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { hex } from '../support/texts';
+import { createInputMethod } from './editorActions';
 import { boxInSight, expectInSight, press, test } from './fixtures';
 
 const caret = (page) => page.evaluate(() => getSelection().focusOffset);
@@ -46,21 +47,12 @@ test('marks keep their order through undo, redo, cut, paste, reopening and shari
   await expect.poll(clipboard).toBe(`Note\n\n${text}`);
 });
 
-test('an input method composes text that is kept as it is, as one undo step', async ({
-  app,
-  page,
-}) => {
+test('an input method composes text that is kept as it is, as one undo step', async ({ app }) => {
   const word = hex('05D1 05BC 05B0 05E8');
   await app.startWith('');
-  const input = await page.context().newCDPSession(page);
-  for (let end = 1; end <= word.length; end += 1) {
-    await input.send('Input.imeSetComposition', {
-      text: word.slice(0, end),
-      selectionStart: end,
-      selectionEnd: end,
-    });
-  }
-  await input.send('Input.insertText', { text: word });
+  const inputMethod = await createInputMethod(app);
+  await inputMethod.composeText(word);
+  await inputMethod.commitComposition();
   expect(await app.savedBody()).toBe(word);
   await app.tap('Undo');
   expect(await app.savedBody()).toBe('');
