@@ -11,6 +11,6 @@ module.exports = defineConfig({
   use: { launchOptions, actionTimeout: 30000, permissions: ['clipboard-read', 'clipboard-write'] },
   projects: [
     { name: 'android', use: ANDROID },
-    { name: 'desktop', use: DESKTOP, testMatch: /(typing|undo|large)\.spec\.js/ },
+    { name: 'desktop', use: DESKTOP, testMatch: /(typing|undo|large|longParagraph)\.spec\.js/ },
   ],
 });

@@ -10,8 +10,10 @@ import { mouseSelection } from './pointer';
 import { isPointing, pointing, pointingCommands, pointingStatus, setPointing } from './pointing';
 import { createRecording } from './recording';
 import { rewriteCommands } from './rewriting';
+import { createScrollRetry } from './scrollRetry';
 import { shaping } from './shaping';
 import { setSize, sizing } from './sizing';
+import { virtualization } from './virtualization';
 
 const SETTERS = {
   size: setSize,
@@ -57,6 +59,8 @@ export const createEditor = (parent, { load, text, caret, display }, post) => {
     dispatchTransactions,
     extensions: [
       look,
+      virtualization,
+      createScrollRetry(),
       shaping,
       sizing(display.size),
       directions(display.direction),

@@ -3,7 +3,7 @@ import { Decoration, EditorView } from '@codemirror/view';
 import { letterAtCaret, letterBefore, letterFrom, readLetter } from '../hebrew/letters';
 import { addMark, hasVowel, removeMarkAt, toggleMark } from '../hebrew/pointing';
 import { positionAt } from './pointer';
-import { readingPlace } from './sizing';
+import { getScrollAnchor } from './scrollAnchor';
 
 // The letter being pointed is the one at the caret, so undo returns to it with no state of its own.
 
@@ -86,7 +86,7 @@ export const pointingStatus = (state) => {
 export const setPointing = (view, isOn) => {
   // A reader who has only scrolled has no caret, and must not be thrown back to the note's start.
   const hasNoCaret = isOn && !view.hasFocus && view.state.selection.main.empty;
-  const selection = hasNoCaret ? { anchor: readingPlace(view).at } : undefined;
+  const selection = hasNoCaret ? { anchor: getScrollAnchor(view).position } : undefined;
   if (isOn) view.contentDOM.blur();
   view.dispatch({ selection, effects: switched.of(isOn) });
   selectLetter(view, view.state.field(pointingField).letter);

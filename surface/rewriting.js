@@ -1,9 +1,10 @@
 import { clusterStart } from '../hebrew/clusters';
 import { lettersOnly, withoutTrop } from '../hebrew/stripping';
 import { notice } from './notices';
-import { readingPlace, scrollToPlace } from './sizing';
+import { getScrollAnchor } from './scrollAnchor';
+import { createRowScrollEffect } from './sizing';
 
-/** Strips the selection, or with none the whole note, keeping the reader's place. */
+/** Strips the selection, or with none the whole note, preserving the scroll position. */
 const stripWith = (strip, nothingToDo) => (view) => {
   const { main } = view.state.selection;
   const { from, to } = main.empty ? { from: 0, to: view.state.doc.length } : main;
@@ -14,11 +15,14 @@ const stripWith = (strip, nothingToDo) => (view) => {
   if (insert === text) {
     view.dispatch({ effects: notice.of(nothingToDo) });
   } else if (main.empty) {
-    const { at, offset } = readingPlace(view);
-    const anchor = Math.min(insert.length, strip(text.slice(0, clusterStart(text, at))).length);
-    // The caret goes there first, so that undo comes back to the same place.
-    view.dispatch({ selection: { anchor: at } });
-    const effects = scrollToPlace(view, { at: anchor, offset });
+    const { position, offset } = getScrollAnchor(view);
+    const anchor = Math.min(
+      insert.length,
+      strip(text.slice(0, clusterStart(text, position))).length,
+    );
+    // Move the caret to `position` first, so that undo returns to it.
+    view.dispatch({ selection: { anchor: position } });
+    const effects = createRowScrollEffect(view, { position: anchor, offset });
     view.dispatch({ changes, selection: { anchor }, effects });
   } else {
     view.dispatch({ changes, selection: { anchor: from, head: from + insert.length } });
