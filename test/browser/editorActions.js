@@ -19,6 +19,13 @@ export const scrollEditor = async (app, deltaY) => {
   await waitForRender(app);
 };
 
+/** Runs the browser's own Select all command, as Android's selection toolbar does. */
+export const selectAllNatively = async ({ page }) => {
+  await page.mouse.dblclick(200, 300);
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', commands: ['selectAll'] });
+};
+
 /** Simulates an IME, which starts a new composition when the page ends the current one. */
 export const createInputMethod = async (app) => {
   const devtools = await app.page.context().newCDPSession(app.page);

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { lettersOnly } from '../../hebrew/stripping';
 import { GENESIS } from '../support/texts';
+import { selectAllNatively } from './editorActions';
 import { expectInSight, test } from './fixtures';
 
 // These texts are compared with ===, since a diff of a million characters would never finish.
@@ -30,9 +31,7 @@ test("the system's Select all takes the whole note, not only what is drawn", asy
   page,
 }) => {
   await app.startWith(GENESIS);
-  await page.mouse.dblclick(200, 300);
-  const system = await page.context().newCDPSession(page);
-  await system.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', commands: ['selectAll'] });
+  await selectAllNatively(app);
   await page.keyboard.press('x');
   expect((await app.savedBody()).slice(0, 100)).toBe('x');
 });

@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { GENESIS } from '../support/texts';
-import { createInputMethod, findText, scrollEditor, waitForRender } from './editorActions';
+import {
+  createInputMethod,
+  findText,
+  scrollEditor,
+  selectAllNatively,
+  waitForRender,
+} from './editorActions';
 import { expectInSight, test } from './fixtures';
 
 // Each word is followed by its index, which identifies the scroll position.
@@ -167,4 +173,14 @@ test('scrolling away from a composition in a long paragraph preserves the text',
   await inputMethod.commitComposition();
 
   expect(await app.savedBody()).toBe(`abc${paragraph}`);
+});
+
+test('native Select all includes the hidden text of a long paragraph', async ({ app, page }) => {
+  await app.startWith(PARAGRAPH);
+  await findText(app, MIDDLE_INDEX);
+  await selectAllNatively(app);
+  await waitForRender(app);
+  await page.keyboard.press('ControlOrMeta+c');
+  const copiedText = await page.evaluate(() => navigator.clipboard.readText());
+  expect(copiedText.length).toBe(PARAGRAPH.length);
 });
