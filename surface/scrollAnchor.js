@@ -18,8 +18,8 @@ export const getVisibleRange = (view) => {
  * Returns a visible `position` and its `offset` in pixels from the top of the editor. It prefers
  * the caret, then the first row, then the last row.
  */
-export const getScrollAnchor = (view) => {
-  const { from, to } = getVisibleRange(view);
+export const getScrollAnchor = (view, visibleRange = getVisibleRange(view)) => {
+  const { from, to } = visibleRange;
   const { top, bottom } = view.scrollDOM.getBoundingClientRect();
   for (const position of [view.state.selection.main.head, findRowStart(view, from), to]) {
     const coords = isPositionRendered(view.state, position) ? getCoordsAt(view, position) : null;

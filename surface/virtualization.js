@@ -19,13 +19,14 @@ const MAXIMUM_VISIBLE_LENGTH = 10000;
 const limitLength = ({ from, to }, length) => ({ from, to: Math.min(to, from + length) });
 
 const renderVisibleRange = (view) => {
-  const visibleRange = limitLength(getVisibleRange(view), MAXIMUM_VISIBLE_LENGTH);
-  if (!view.inView || isRangeRendered(view.state, addMargin(visibleRange, MINIMUM_MARGIN))) return;
+  const visibleRange = getVisibleRange(view);
+  const limitedRange = limitLength(visibleRange, MAXIMUM_VISIBLE_LENGTH);
+  if (!view.inView || isRangeRendered(view.state, addMargin(limitedRange, MINIMUM_MARGIN))) return;
 
-  const { from, to } = addMargin(visibleRange, VISIBLE_MARGIN);
+  const { from, to } = addMargin(limitedRange, VISIBLE_MARGIN);
   // Starting at a row boundary keeps the following rows from wrapping differently.
   const alignedFrom = isPositionRendered(view.state, from) ? findRowStart(view, from) : from;
-  const scrollEffect = createScrollEffect(getScrollAnchor(view));
+  const scrollEffect = createScrollEffect(getScrollAnchor(view, visibleRange));
   view.dispatch({ effects: [setRenderedRange.of({ from: alignedFrom, to }), scrollEffect] });
   flushLayout(view);
 };
